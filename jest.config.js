@@ -16,7 +16,9 @@ const inNode = name => ({
       },
     ],
   },
-  transformIgnorePatterns: ['node_modules/(?!p-map|p-timeout|geolib)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!p-map|p-retry|is-network-error|p-timeout)',
+  ],
 });
 
 // These ship as ES modules or as untranspiled source.

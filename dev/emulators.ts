@@ -7,13 +7,21 @@ export const PORTS = {
   auth: config.emulators.auth.port,
   firestore: config.emulators.firestore.port,
   functions: config.emulators.functions.port,
+  web: 5173,
 };
 
-/** Points the Admin SDK at the emulators, and keeps it and the CLI off the internet. */
+/** Keeps the Admin SDK and the CLI off the internet. */
+export const OFFLINE_ENV = {
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+};
+
+/** Points the Admin SDK at the emulators. */
 export const EMULATOR_ENV = {
   GCLOUD_PROJECT: PROJECT_ID,
   FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${PORTS.auth}`,
   FIRESTORE_EMULATOR_HOST: `${HOST}:${PORTS.firestore}`,
-  METADATA_SERVER_DETECTION: 'none',
-  NO_UPDATE_NOTIFIER: '1',
+  ...OFFLINE_ENV,
 };
+
+export const WEB_URL = `http://${HOST}:${PORTS.web}`;

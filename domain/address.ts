@@ -1,3 +1,4 @@
+import {object} from 'yup';
 import {groupField, stringField, textField} from './input/fields';
 import {compact} from './input/text';
 
@@ -14,9 +15,21 @@ export interface Address {
 
 export const HOME_COUNTRY = 'SK';
 
+export const blankAddress = (name = ''): Address => ({
+  name,
+  street: '',
+  number: '',
+  postcode: '',
+  town: '',
+  country: HOME_COUNTRY,
+});
+
+const POSTCODE_MESSAGE = 'A postcode has 5 digits.';
+
 export const postcodeField = stringField('The postcode', compact)
   .required('Enter the postcode.')
-  .matches(/^\d{5}$/, 'A postcode has 5 digits, such as 010 01.');
+  .max(5, POSTCODE_MESSAGE)
+  .matches(/^\d{5}$/, POSTCODE_MESSAGE);
 
 /** A domestic address. Optional until `.required()` is called on it. */
 export const addressField = (label: string) =>
@@ -35,3 +48,7 @@ export const addressField = (label: string) =>
         test: country => country === HOME_COUNTRY,
       }),
   });
+
+export const addressFormSchema = object({
+  address: addressField('The address').required(),
+});

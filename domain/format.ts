@@ -24,6 +24,12 @@ export const formatCode = (code: string) => code.replace(/(.{4})(?=.)/g, '$1 ');
 export const formatPostcode = (postcode: string) =>
   postcode.replace(/^(\d{3})(\d{2})$/, '$1 $2');
 
+/** An address as a form shows it. */
+export const typedAddress = (address: Address): Address => ({
+  ...address,
+  postcode: formatPostcode(address.postcode),
+});
+
 /** A village with no streets numbers its houses under its own name. */
 export const formatAddress = ({street, number, postcode, town}: Address) =>
   `${`${street || town} ${number}`.trim()}, ${formatPostcode(postcode)} ${town}`;

@@ -12,7 +12,7 @@ export interface Account extends Login {
 
 const AUTH_URL = `http://${HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1`;
 
-async function askAuthEmulator(path: string, body: object, asAdmin = false) {
+async function postToAuthEmulator(path: string, body: object, asAdmin = false) {
   const response = await fetch(`${AUTH_URL}/${path}?key=${PROJECT_ID}`, {
     method: 'POST',
     headers: {
@@ -21,15 +21,15 @@ async function askAuthEmulator(path: string, body: object, asAdmin = false) {
     },
     body: JSON.stringify(body),
   });
-  const reply = await response.json();
+  const responseBody = await response.json();
   if (!response.ok) {
-    throw new Error(reply.error.message);
+    throw new Error(responseBody.error.message);
   }
-  return reply as {localId: string; idToken: string};
+  return responseBody as {localId: string; idToken: string};
 }
 
 export async function signIn({email, password}: Login): Promise<Account> {
-  const {localId, idToken} = await askAuthEmulator(
+  const {localId, idToken} = await postToAuthEmulator(
     'accounts:signInWithPassword',
     {email, password},
   );
@@ -38,9 +38,12 @@ export async function signIn({email, password}: Login): Promise<Account> {
 
 /** Makes an account in the Auth emulator and signs it in. */
 export async function createAccount(login: Login, role?: 'operator') {
-  const {localId} = await askAuthEmulator('accounts:signUp', login);
+  const {localId} = await postToAuthEmulator('accounts:signUp', {
+    email: login.email,
+    password: login.password,
+  });
   if (role) {
-    await askAuthEmulator(
+    await postToAuthEmulator(
       `projects/${PROJECT_ID}/accounts:update`,
       {localId, customAttributes: JSON.stringify({role})},
       true,

@@ -4,7 +4,7 @@ import type {DevCalls} from '../functions/devCalls';
 
 export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
 
-async function post(name: string, data: unknown, token?: string) {
+async function postCallable(name: string, data: unknown, token?: string) {
   const response = await fetch(`${FUNCTIONS_URL}/${name}`, {
     method: 'POST',
     headers: {
@@ -21,12 +21,12 @@ async function post(name: string, data: unknown, token?: string) {
 }
 
 /** Calls the emulated backend over HTTP, as any other program would. */
-export const callerFor =
+export const createCaller =
   (token?: string): Caller =>
   (name, input) =>
-    post(name, input, token);
+    postCallable(name, input, token);
 
 export const callDev = <Name extends keyof DevCalls>(
   name: Name,
   input: DevCalls[Name]['input'],
-): Promise<DevCalls[Name]['output']> => post(name, input);
+): Promise<DevCalls[Name]['output']> => postCallable(name, input);

@@ -17,38 +17,41 @@ import {createOutboxSenders, readOutbox} from './outbox';
 const {db, auth} = connectFirebase(initializeApp());
 const devClock = createDevClock(db);
 
-const servicesOn = (clock: Services['clock']): Services => ({
+const createServices = (clock: Services['clock']): Services => ({
   db,
   auth,
   clock,
   ...createOutboxSenders(db, clock),
 });
 
-const devCall = <Input>(
+const createDevCallable = <Input>(
   schema: InputSchema<Input>,
   handle: (input: Input) => Promise<object>,
 ) => onCall({region: REGION}, ({data}) => handle(parseInput(schema, data)));
 
 export default {
-  ...createFunctions(servicesOn(devClock)),
+  ...createFunctions(createServices(devClock)),
 
-  devGetOutbox: devCall(object({to: string()}), async ({to}) => ({
+  devGetOutbox: createDevCallable(object({to: string()}), async ({to}) => ({
     messages: await readOutbox(db, to),
   })),
 
-  devSetClock: devCall(object({now: date()}), async ({now}) => {
+  devSetClock: createDevCallable(object({now: date()}), async ({now}) => {
     await devClock.set(now);
     return {};
   }),
 
-  devRunJob: devCall(
+  devRunJob: createDevCallable(
     object({name: string().required(), now: date()}),
     async ({name, now}) => {
       const job = jobs.find(candidate => candidate.name === name);
       if (!job) {
         throw notFound('jobNotFound', 'There is no job of that name.');
       }
-      await runJob(job, servicesOn(now ? {now: async () => now} : devClock));
+      await runJob(
+        job,
+        createServices(now ? {now: async () => now} : devClock),
+      );
       return {};
     },
   ),

@@ -47,12 +47,12 @@ export function isOpenAt(now: Date) {
   return (place: Place) => hoursOn(place, day, weekday).some(holds(time));
 }
 
-export const formatHours = (intervals: Interval[]) =>
+export const formatHours = (intervals: Interval[], separator = ', ') =>
   intervals
     .map(hours =>
       isAllDay(hours) ? 'Open 24 hours' : `${hours.open}–${hours.close}`,
     )
-    .join(', ') || 'Closed';
+    .join(separator) || 'Closed';
 
 function nextOpening(place: Place, today: Day, time: TimeOfDay) {
   const laterToday = hoursOn(place, today).find(({open}) => open > time);

@@ -50,7 +50,7 @@ export const queueSchema = object({
   count: integerField('The count', 0, 9999).required('The count is missing.'),
 });
 
-const timeField = stringField('A time', text =>
+export const timeField = stringField('A time', text =>
   text.trim().replace(/^\d:/, '0$&'),
 ).matches(
   /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/,

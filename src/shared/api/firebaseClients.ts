@@ -1,0 +1,22 @@
+import {initializeApp, type FirebaseOptions} from 'firebase/app';
+import {initializeAuth, type Persistence} from 'firebase/auth';
+import {getFirestore} from 'firebase/firestore/lite';
+import {getFunctions} from 'firebase/functions';
+import {REGION} from '@domain/api/calls';
+
+export function createFirebaseClients(
+  options: FirebaseOptions,
+  persistence: Persistence,
+) {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, {persistence}),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, REGION),
+    // A public callable rejects an expired token too, so this app instance has
+    // no Auth.
+    publicFunctions: getFunctions(initializeApp(options, 'public'), REGION),
+  };
+}
+
+export type FirebaseClients = ReturnType<typeof createFirebaseClients>;
