@@ -1,14 +1,14 @@
 import type {Place} from '@domain/place/types';
 
 /** An office that is open on weekdays from 08:00 to 18:00. */
-export const aPlace = (fields: Partial<Place> = {}): Place => ({
+export const buildPlace = (overrides: Partial<Place> = {}): Place => ({
   id: 'zilina-1',
   type: 'office',
   name: 'Žilina 1',
   lat: 49.2231,
   lon: 18.7394,
   address: {
-    name: fields.name ?? 'Žilina 1',
+    name: overrides.name ?? 'Žilina 1',
     street: 'Sládkovičova',
     number: '14',
     town: 'Žilina',
@@ -23,5 +23,5 @@ export const aPlace = (fields: Partial<Place> = {}): Place => ({
   temporaryChanges: [],
   services: ['Parcel pickup'],
   hasCallingSystem: true,
-  ...fields,
+  ...overrides,
 });

@@ -9,49 +9,46 @@ import {createFunctions} from '../../../functions/src/createFunctions';
 Object.assign(process.env, EMULATOR_ENV);
 
 /** A Thursday, 10:00 in Bratislava. */
-export const START = '2027-01-07T09:00:00.000Z';
+const START_TIME = '2027-01-07T09:00:00.000Z';
 
 /**
- * The real functions, run in this process on the Auth and Firestore emulators. Each test
- * starts with an empty database of its file's own, an empty outbox and the clock at START.
+ * Runs the real functions in this process against the Auth and Firestore
+ * emulators. Each test starts with an empty database and the clock at START_TIME.
  */
-export function setUpBackend(overrides = {}) {
+export function setUpBackend(serviceOverrides = {}) {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
   const dataApp = initializeApp({projectId}, projectId);
   const authApp = initializeApp({projectId: PROJECT_ID}, `${projectId}-auth`);
   const {db} = connectFirebase(dataApp);
-  const auth = getAuth(authApp);
-  const [mail, sms, push] = [1, 2, 3].map(() => ({send: jest.fn()}));
-  let now = new Date(START);
+  const senders = {
+    mail: {send: jest.fn()},
+    sms: {send: jest.fn()},
+    push: {send: jest.fn()},
+  };
+  let now = new Date(START_TIME);
 
-  const functions: any = createFunctions({
+  const services = {
     db,
-    auth,
+    auth: getAuth(authApp),
     clock: {now: async () => now},
-    mail,
-    sms,
-    push,
-    ...overrides,
-  });
+    ...senders,
+    ...serviceOverrides,
+  };
+  const functions: any = createFunctions(services);
 
-  const callWith =
+  const createCaller =
     (rawToken?: string) =>
     (name: string, data: unknown = {}): Promise<any> =>
-      functions[name].run({data, auth: rawToken && {rawToken}});
-
-  async function newAccount(role?: 'operator') {
-    const account = await createAccount(
-      {email: `${randomUUID()}@example.sk`, password: randomUUID()},
-      role,
-    );
-    return {...account, call: callWith(account.token)};
-  }
+      functions[name].run({
+        data,
+        auth: rawToken && {uid: 'unverified', rawToken},
+      });
 
   beforeEach(() => {
-    now = new Date(START);
-    [mail, sms, push].forEach(({send}) =>
-      send.mockReset().mockResolvedValue(undefined),
-    );
+    now = new Date(START_TIME);
+    for (const {send} of Object.values(senders)) {
+      send.mockReset().mockResolvedValue(undefined);
+    }
   });
 
   afterEach(() =>
@@ -67,38 +64,57 @@ export function setUpBackend(overrides = {}) {
   });
 
   return {
+    ...services,
     projectId,
-    db,
-    auth,
-    mail,
-    sms,
-    push,
     functions,
-    callWith,
-    visitor: {call: callWith()},
-    newUser: () => newAccount(),
-    newOperator: () => newAccount('operator'),
+    createCaller,
+    async createUser(role?: 'operator') {
+      const account = await createAccount(
+        {email: `${randomUUID()}@example.sk`, password: randomUUID()},
+        role,
+      );
+      return {...account, call: createCaller(account.token)};
+    },
+    /** Returns every document in the database, keyed by path. */
+    async dumpDatabase() {
+      const collections = await db.listCollections();
+      const snapshots = await Promise.all(
+        collections.map(collection => collection.get()),
+      );
+      return Object.fromEntries(
+        snapshots.flatMap(({docs}) =>
+          docs.map(doc => [doc.ref.path, doc.data()]),
+        ),
+      );
+    },
     runJob: (name: string) => functions[name].run({}),
-    now: () => now,
+    getTime: () => now,
     setClock(instant: string) {
       now = new Date(instant);
     },
-    advanceClock(ms: number) {
-      now = new Date(now.getTime() + ms);
+    advanceClock(durationMs: number) {
+      now = new Date(now.getTime() + durationMs);
     },
   };
 }
 
-/** The `details` of the refusal that a call must end in. */
-export const refusalOf = (call: Promise<unknown>) =>
-  call.then(
-    reply => {
-      throw new Error(`Expected a refusal, got ${JSON.stringify(reply)}`);
-    },
-    error => {
-      if (!error.details?.reason) {
-        throw error;
-      }
-      return error.details;
-    },
+/** Asserts that `request` rejects with these `HttpsError` details. */
+export const expectError = (
+  request: Promise<unknown>,
+  code: string,
+  details = {},
+) => expect(request).rejects.toMatchObject({details: {code, ...details}});
+
+/** Runs `count` requests concurrently and returns each error code, or `ok`. */
+export const getConcurrentOutcomes = (
+  count: number,
+  sendRequest: (index: number) => Promise<unknown>,
+) =>
+  Promise.all(
+    Array.from({length: count}, (_, index) =>
+      sendRequest(index).then(
+        () => 'ok',
+        error => error.details?.code ?? error.message,
+      ),
+    ),
   );

@@ -5,14 +5,15 @@ import {dayOf} from '@domain/time/calendar';
 import {readAll} from '../core/collection';
 import {endpoint} from '../core/endpoint';
 import {readPage} from '../core/paging';
-import {orderLists, submissions} from './store';
+import {readTodaysOrderLists, submissions} from './store';
 
 export const getSubmissions = endpoint(
   'getSubmissions',
   pageInput,
-  async ({cursor}, {db, uid, now}) => {
+  async ({cursor}, context) => {
+    const {db, uid, now} = context;
     const today = dayOf(now);
-    const [open, lists, closed] = await Promise.all([
+    const [open, orderLists, closed] = await Promise.all([
       cursor
         ? []
         : readAll(
@@ -20,11 +21,7 @@ export const getSubmissions = endpoint(
               .where('userId', '==', uid)
               .where('state', 'in', ['draft', 'submitted']),
           ),
-      cursor
-        ? []
-        : readAll(
-            orderLists(db).where('userId', '==', uid).where('day', '==', today),
-          ),
+      cursor ? [] : readTodaysOrderLists(context),
       readPage(submissions(db), {
         where: all =>
           all
@@ -38,7 +35,7 @@ export const getSubmissions = endpoint(
       submissions: [...open, ...closed.items]
         .map(submission => submissionAsOf(submission, today))
         .sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
-      orderLists: lists.map(({list}) => list),
+      orderLists,
       cursor: closed.cursor,
     };
   },

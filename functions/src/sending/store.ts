@@ -1,11 +1,12 @@
 import {Timestamp, type Firestore} from 'firebase-admin/firestore';
 import {CODE_ALPHABET, CODE_LENGTH} from '@domain/sending/handoverCode';
 import type {OrderList, Submission} from '@domain/sending/types';
-import {addDays, endOfDay} from '@domain/time/calendar';
+import {addDays, dayOf, endOfDay} from '@domain/time/calendar';
 import type {Day} from '@domain/time/types';
-import {collection, type Writer} from '../core/collection';
+import {collection, readAll, type Writer} from '../core/collection';
 import {randomCode} from '../core/randomCode';
 import {notFound} from '../core/refusal';
+import type {UserContext} from '../core/services';
 
 export const submissions = collection<Submission>('submissions');
 
@@ -15,6 +16,13 @@ export const orderLists = collection<{
   day: Day;
   deleteAt: Timestamp;
 }>('orderLists');
+
+export async function readTodaysOrderLists({db, uid, now}: UserContext) {
+  const documents = await readAll(
+    orderLists(db).where('userId', '==', uid).where('day', '==', dayOf(now)),
+  );
+  return documents.map(({list}) => list);
+}
 
 interface CounterCode {
   submissionIds: string[];
