@@ -1,6 +1,6 @@
 import {initializeApp, type FirebaseOptions} from 'firebase/app';
 import {initializeAuth, type Persistence} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore/lite';
+import {getFirestore, setLogLevel} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import {REGION} from '@domain/api/calls';
 
@@ -8,6 +8,8 @@ export function createFirebaseClients(
   options: FirebaseOptions,
   persistence: Persistence,
 ) {
+  // At the warn level Firestore logs failed requests, including profile data.
+  setLogLevel('error');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, {persistence}),

@@ -1,4 +1,8 @@
-import {QueryClient, type QueryFilters} from '@tanstack/react-query';
+import {QueryClient} from '@tanstack/react-query';
+
+/** The first element of a synced query's key. */
+export type QueryScope =
+  'contacts' | 'places' | 'profile' | 'shipments' | 'submissions' | 'tariff';
 
 // `networkMode: 'always'` makes offline requests fail instead of being queued.
 export const createQueryClient = () =>
@@ -10,13 +14,13 @@ export const createQueryClient = () =>
   });
 
 /**
- * Cancels in-flight queries, whose responses may be stale, and refetches the
- * active ones.
+ * Refetches the active queries under `queryKey`. In-flight requests are
+ * cancelled first, because their responses may be stale.
  */
 export async function refetchQueries(
   client: QueryClient,
-  filters?: QueryFilters,
+  queryKey: [QueryScope, ...unknown[]],
 ) {
-  await client.cancelQueries(filters);
-  await client.invalidateQueries(filters);
+  await client.cancelQueries({queryKey});
+  await client.invalidateQueries({queryKey});
 }

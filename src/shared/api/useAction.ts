@@ -3,7 +3,7 @@ import {useId} from 'react';
 import {useServices} from '../services/context';
 import type {Backend} from './backend';
 import {toBackendError, type BackendError} from './BackendError';
-import {refetchQueries} from './queryClient';
+import {refetchQueries, type QueryScope} from './queryClient';
 
 export interface Action<Input = void> {
   /** Ignored while the mutation is pending, so a double tap runs it once. */
@@ -15,9 +15,14 @@ export interface Action<Input = void> {
   reset(): void;
 }
 
-/** Wraps a backend mutation and refetches the active queries when it settles. */
+export interface ActionOptions {
+  /** Scopes to refetch when the mutation settles. */
+  invalidates?: QueryScope[];
+}
+
 export function useAction<Input = void>(
   mutationFn: (backend: Backend, input: Input) => Promise<unknown>,
+  {invalidates = []}: ActionOptions = {},
 ): Action<Input> {
   const {backend} = useServices();
   const client = useQueryClient();
@@ -28,7 +33,9 @@ export function useAction<Input = void>(
     // Runs on failure too: a request whose response was lost may have been
     // applied.
     onSettled() {
-      refetchQueries(client);
+      for (const scope of invalidates) {
+        refetchQueries(client, [scope]);
+      }
     },
   });
 

@@ -4,7 +4,7 @@ import type {Instant} from '@domain/time/types';
 import {useServices} from '../services/context';
 import type {Backend} from './backend';
 import {toBackendError, BackendError} from './BackendError';
-import {refetchQueries} from './queryClient';
+import {refetchQueries, type QueryScope} from './queryClient';
 import {useOnline} from './useOnline';
 
 export interface SyncOptions {
@@ -14,7 +14,7 @@ export interface SyncOptions {
 }
 
 interface SyncConfig<Data> extends SyncOptions {
-  queryKey: unknown[];
+  queryKey: [QueryScope, ...unknown[]];
   fetchData(backend: Backend): Promise<Data>;
   storeData(data: Data, syncedAt: Instant): void;
 }
@@ -41,7 +41,7 @@ export function useSync<Data>({
   const focused = useIsFocused();
   const online = useOnline();
   const query = useQuery({
-    queryKey: queryKey,
+    queryKey,
     async queryFn({signal}) {
       const data = await fetchData(backend);
       if (!signal.aborted) {
@@ -58,6 +58,6 @@ export function useSync<Data>({
     data: query.data,
     error: online ? queryError : new BackendError('offline'),
     loading: query.isFetching,
-    refresh: () => refetchQueries(client, {queryKey: queryKey}),
+    refresh: () => refetchQueries(client, queryKey),
   };
 }

@@ -1,9 +1,9 @@
+import {useState, type ReactNode} from 'react';
 import {Button} from '@/components/ui/Button';
 import {Modal} from '@/components/ui/Modal';
 import {Text} from '@/components/ui/Text';
 import type {Action} from '../api/useAction';
 import {ErrorNotice} from './Notice';
-import {useState, type ReactNode} from 'react';
 
 interface Props {
   title: string;

@@ -6,7 +6,7 @@ import {cachePlaces, usePlace} from './store';
 export function useLivePlace(placeId: string) {
   const place = usePlace(placeId);
   const sync = useSync({
-    queryKey: ['place', placeId],
+    queryKey: ['places', 'detail', placeId],
     fetchData: backend => backend.call('getPlace', {placeId}),
     storeData: (data, syncedAt) => cachePlaces([data.place], syncedAt),
     intervalMs: place?.hasCallingSystem ? MINUTE_MS : undefined,

@@ -17,7 +17,7 @@ export function usePlaceSearch(filters: PlaceQuery) {
   const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
   const request = {...filters, ...nearMe.position, query};
   const sync = useSync({
-    queryKey: ['places', request],
+    queryKey: ['places', 'search', request],
     fetchData: backend => backend.call('getPlaces', request),
     storeData: (data, syncedAt) => cachePlaces(data.places, syncedAt),
   });

@@ -18,7 +18,7 @@ const PICKUP_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 export const useShipmentsSync = (options?: SyncOptions) =>
   useSync({
-    queryKey: ['shipments'],
+    queryKey: ['shipments', 'list'],
     fetchData: backend => backend.call('getShipments', {}),
     storeData({shipments, places, cursor}, syncedAt) {
       cacheStoragePlaces(places, syncedAt);
@@ -48,7 +48,7 @@ export function useLiveShipment(shipmentId: string) {
   const shipment = shipmentStore.useItem(shipmentId);
   const deliveryNumber = useDeliveryNumber(shipment);
   const sync = useSync({
-    queryKey: ['shipment', shipmentId],
+    queryKey: ['shipments', 'detail', shipmentId],
     fetchData: backend => backend.call('getShipment', {shipmentId}),
     storeData(data, syncedAt) {
       if (data.place) {

@@ -1,11 +1,9 @@
 import type {CallInput} from '@domain/api/calls';
-import type {Submission} from '@domain/sending/types';
 import type {Backend} from '@/shared/api/backend';
 import {useAction} from '@/shared/api/useAction';
 import {useSync, type SyncOptions} from '@/shared/api/useSync';
 import {cacheShipment} from '../../shipment/model/store';
 import {submissionStore, useOrderListStore} from './store';
-import {deleteUnsentForm} from './unsentForms';
 
 export const useSubmissionsSync = (options?: SyncOptions) =>
   useSync({
@@ -35,17 +33,3 @@ export async function submitShipment(
   submissionStore.upsertItem(submission);
   cacheShipment(shipment);
 }
-
-/** Deletes a draft, or cancels a submission in the `submitted` state. */
-export const useCancelSubmission = ({id}: Submission) =>
-  useAction(async backend => {
-    const {submission} = await backend.call('cancelSubmission', {
-      submissionId: id,
-    });
-    deleteUnsentForm(id);
-    if (submission.trackingNumber) {
-      submissionStore.upsertItem(submission);
-    } else {
-      submissionStore.removeItem(id);
-    }
-  });

@@ -4,13 +4,11 @@ import {createCachedStore} from '@/shared/cache/cachedStore';
 
 const useTariffStore = createCachedStore<{tariff?: Tariff}>('tariff', {});
 
-export const TARIFF_QUERY_KEY = ['tariff'];
-
 export const useTariff = () => useTariffStore(store => store.tariff);
 
 export const useTariffSync = (options?: SyncOptions) =>
   useSync({
-    queryKey: TARIFF_QUERY_KEY,
+    queryKey: ['tariff'],
     fetchData: backend => backend.call('getTariff', {}),
     storeData: ({tariff}) => useTariffStore.setState({tariff}),
     ...options,

@@ -15,6 +15,7 @@ export function useAddShipment() {
         navigation.replace('Shipment', {shipmentId: shipment.id}),
       );
     },
+    {invalidates: ['shipments']},
   );
 
   return {

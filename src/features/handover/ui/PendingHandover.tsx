@@ -1,20 +1,20 @@
+import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Share2 from 'lucide-react-native/icons/share-2';
+import {View} from 'react-native';
 import type {Submission} from '@domain/sending/types';
+import {IconBadge} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
-import {useCancelSubmission} from '@/entities/submission/model/sync';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {useServices} from '@/shared/services/context';
 import {ConfirmDialog} from '@/shared/ui/ConfirmDialog';
 import {CopyButton} from '@/shared/ui/CopyButton';
 import {CounterCode} from '@/shared/ui/CounterCode';
 import {WrappingRow} from '@/shared/ui/WrappingRow';
+import {useCancelSubmission} from '../model/useCancelSubmission';
 import {formatShareMessage} from '../model/useHandover';
 import {SubmissionDetails} from './SubmissionDetails';
-import Check from 'lucide-react-native/icons/check';
-import {View} from 'react-native';
-import {IconBadge} from '@/components/ui/Badge';
 
 export function PendingHandover({
   submission,
@@ -59,7 +59,7 @@ export function PendingHandover({
         text="Its handover code stops working. You pay nothing."
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep"
-        action={useCancelSubmission(submission)}>
+        action={useCancelSubmission(submission.id)}>
         {openDialog => (
           <Button variant="link" label="Cancel shipment" onPress={openDialog} />
         )}

@@ -42,7 +42,8 @@ export function usePushMessages() {
     () =>
       push?.onMessage(({userId}) => {
         if (userId === uid) {
-          refetchQueries(client);
+          refetchQueries(client, ['shipments']);
+          refetchQueries(client, ['submissions']);
         }
         return userId === uid;
       }),

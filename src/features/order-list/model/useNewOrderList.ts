@@ -34,27 +34,32 @@ export function useNewOrderList() {
     selectedIds.includes(id),
   );
 
-  const create = useAction(async (backend, placeId: string) => {
-    for (const draft of selectedItems.filter(({state}) => state === 'draft')) {
-      await submitShipment(backend, {
-        ...contentOf(draft),
-        submissionId: draft.id,
-        expectedPriceEur: draft.priceEur,
+  const create = useAction(
+    async (backend, placeId: string) => {
+      for (const draft of selectedItems.filter(
+        ({state}) => state === 'draft',
+      )) {
+        await submitShipment(backend, {
+          ...contentOf(draft),
+          submissionId: draft.id,
+          expectedPriceEur: draft.priceEur,
+        });
+      }
+      const list = {
+        placeId,
+        submissionIds: selectedItems.map(({id}) => id).sort(),
+      };
+      const {orderList} = await backend.call('createOrderList', {
+        ...list,
+        requestId: requestIds.getId(list),
       });
-    }
-    const list = {
-      placeId,
-      submissionIds: selectedItems.map(({id}) => id).sort(),
-    };
-    const {orderList} = await backend.call('createOrderList', {
-      ...list,
-      requestId: requestIds.getId(list),
-    });
-    cacheOrderList(orderList);
-    exitScreen(navigation =>
-      navigation.replace('OrderList', {orderListId: orderList.id}),
-    );
-  });
+      cacheOrderList(orderList);
+      exitScreen(navigation =>
+        navigation.replace('OrderList', {orderListId: orderList.id}),
+      );
+    },
+    {invalidates: ['submissions', 'shipments', 'tariff']},
+  );
 
   return {
     availableItems,

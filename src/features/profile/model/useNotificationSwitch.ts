@@ -5,8 +5,9 @@ import {usePermission} from '@/shared/lib/usePermission';
 
 export function useNotificationSwitch(kind: NotificationKind) {
   const savedValue = useProfileStore(store => store.prefs[kind]);
-  const save = useAction((backend, enabled: boolean) =>
-    savePrefs(backend, {[kind]: enabled}),
+  const save = useAction(
+    (backend, enabled: boolean) => savePrefs(backend, {[kind]: enabled}),
+    {invalidates: ['profile']},
   );
   const location = usePermission('locationAlways');
   const needsLocation = kind === 'nearby' && location.state !== 'granted';

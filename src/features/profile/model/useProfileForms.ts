@@ -8,10 +8,15 @@ import {useExitScreen} from '@/shared/navigation/useExitScreen';
 export function useEditName() {
   const exitScreen = useExitScreen();
   const {name = ''} = useProfileStore(store => store.profile);
-  return useActionForm(nameSchema, {name}, async (backend, values) => {
-    await saveProfile(backend, values);
-    exitScreen();
-  });
+  return useActionForm(
+    nameSchema,
+    {name},
+    async (backend, values) => {
+      await saveProfile(backend, values);
+      exitScreen();
+    },
+    {invalidates: ['profile']},
+  );
 }
 
 export function useEditSender() {
@@ -26,5 +31,6 @@ export function useEditSender() {
       await saveProfile(backend, {defaultSenderAddress: address});
       exitScreen();
     },
+    {invalidates: ['profile']},
   );
 }

@@ -3,7 +3,8 @@ import {useEffect} from 'react';
 import {useDebounce} from 'use-debounce';
 import {priceItem} from '@domain/sending/price';
 import type {Item, Quote} from '@domain/sending/types';
-import {TARIFF_QUERY_KEY, useTariff} from '@/entities/submission/model/tariff';
+import {useTariff} from '@/entities/submission/model/tariff';
+import {refetchQueries} from '@/shared/api/queryClient';
 import {useServices} from '@/shared/services/context';
 
 const DEBOUNCE_MS = 400;
@@ -35,7 +36,7 @@ export function useLivePrice(item?: Item) {
     serverQuote.tariffVersion > (tariff?.version ?? 0);
   useEffect(() => {
     if (tariffIsStale) {
-      client.invalidateQueries({queryKey: TARIFF_QUERY_KEY});
+      refetchQueries(client, ['tariff']);
     }
   }, [tariffIsStale, client]);
 

@@ -27,29 +27,35 @@ function useFormRequest<Input = void>(
   sendRequest: SendRequest<Input>,
 ) {
   const exitScreen = useExitScreen();
-  return useAction<Input>(async (backend, input) => {
-    const content = contentSchema.cast(persistedForm.form.getValues(), {
-      stripUnknown: true,
-    });
-    const submissionId = await persistedForm.persistSubmissionId();
-    try {
-      await sendRequest(backend, {...content, submissionId}, input);
-    } catch (error) {
-      const {refusal} = toBackendError(error);
-      if (!refusal?.submission) {
-        throw error;
+  return useAction<Input>(
+    async (backend, input) => {
+      const content = contentSchema.cast(persistedForm.form.getValues(), {
+        stripUnknown: true,
+      });
+      const submissionId = await persistedForm.persistSubmissionId();
+      try {
+        await sendRequest(backend, {...content, submissionId}, input);
+      } catch (error) {
+        const {refusal} = toBackendError(error);
+        if (!refusal?.submission) {
+          throw error;
+        }
+        submissionStore.upsertItem(refusal.submission);
+        await persistedForm.assignNewSubmissionId();
+        exitScreen(navigation =>
+          navigation.replace('Handover', {
+            submissionId,
+            notice: refusal.reason,
+          }),
+        );
+        return;
       }
-      submissionStore.upsertItem(refusal.submission);
-      await persistedForm.assignNewSubmissionId();
-      exitScreen(navigation =>
-        navigation.replace('Handover', {submissionId, notice: refusal.reason}),
-      );
-      return;
-    }
-    persistedForm.deleteSavedForm();
-    // Best effort: the next submission retries it.
-    saveSenderDefaults(backend, content).catch(() => {});
-  });
+      persistedForm.deleteSavedForm();
+      // Best effort: the next submission retries it.
+      saveSenderDefaults(backend, content).catch(() => {});
+    },
+    {invalidates: ['submissions', 'shipments']},
+  );
 }
 
 export function useSubmit(persistedForm: PersistedForm) {

@@ -9,11 +9,11 @@ import {
   PRODUCT_APPEARANCE,
   SUBMISSION_STATE_APPEARANCE,
 } from '@/entities/submission/model/appearance';
-import {useCancelSubmission} from '@/entities/submission/model/sync';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {ConfirmDialog} from '@/shared/ui/ConfirmDialog';
 import {LinkRow} from '@/shared/ui/LinkRow';
 import {WrappingRow} from '@/shared/ui/WrappingRow';
+import {useDeleteDraft} from '../model/useDeleteDraft';
 
 function DeleteDraftButton({draft}: {draft: Submission}) {
   return (
@@ -22,7 +22,7 @@ function DeleteDraftButton({draft}: {draft: Submission}) {
       text={`The draft to ${draft.recipient.name} can’t be brought back.`}
       confirmLabel="Delete"
       cancelLabel="Keep"
-      action={useCancelSubmission(draft)}>
+      action={useDeleteDraft(draft.id)}>
       {openDialog => (
         <Button variant="link" label="Delete draft" onPress={openDialog} />
       )}

@@ -11,21 +11,26 @@ import {useExitScreen} from '@/shared/navigation/useExitScreen';
 
 export function useDeleteShipment(shipmentId: string) {
   const exitScreen = useExitScreen();
-  return useAction(async backend => {
-    await backend
-      .call('deleteShipment', {shipmentId})
-      .catch(ignoreErrorCode('shipmentNotFound'));
-    exitScreen();
-    evictShipment(shipmentId);
-  });
+  return useAction(
+    async backend => {
+      await backend
+        .call('deleteShipment', {shipmentId})
+        .catch(ignoreErrorCode('shipmentNotFound'));
+      exitScreen();
+      evictShipment(shipmentId);
+    },
+    {invalidates: ['shipments']},
+  );
 }
 
 export const useNotifyOnDelivery = (shipmentId: string) =>
-  useAction(async (backend, notifyOnDelivery: boolean) =>
-    cacheShipment(
-      (await backend.call('updateShipment', {shipmentId, notifyOnDelivery}))
-        .shipment,
-    ),
+  useAction(
+    async (backend, notifyOnDelivery: boolean) =>
+      cacheShipment(
+        (await backend.call('updateShipment', {shipmentId, notifyOnDelivery}))
+          .shipment,
+      ),
+    {invalidates: ['shipments']},
   );
 
 export function useRenameShipment(shipmentId: string) {
@@ -38,5 +43,6 @@ export function useRenameShipment(shipmentId: string) {
       cacheShipment((await backend.call('updateShipment', update)).shipment);
       exitScreen();
     },
+    {invalidates: ['shipments']},
   );
 }

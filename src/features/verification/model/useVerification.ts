@@ -22,6 +22,7 @@ export const useNewContact = (onSent: (contact: Contact) => void) =>
       cacheContact(contact);
       onSent(contact);
     },
+    {invalidates: ['contacts']},
   );
 
 export function useConfirmCode({id: contactId}: Contact) {
@@ -39,6 +40,7 @@ export function useConfirmCode({id: contactId}: Contact) {
         throw error;
       }
     },
+    {invalidates: ['contacts', 'shipments']},
   );
 
   return {
@@ -57,15 +59,17 @@ export function useResendCode(contact: Contact) {
   const waitMs = RESEND_AFTER_MS - codeAgeMs(contact, useNow(SECOND_MS));
   // With a skewed device clock, leave the limit to the server.
   const isPlausibleWait = waitMs > 0 && waitMs < 2 * RESEND_AFTER_MS;
-  const resend = useAction(async backend =>
-    cacheContact(
-      (
-        await backend.call('sendCode', {
-          kind: contact.kind,
-          value: contact.value,
-        })
-      ).contact,
-    ),
+  const resend = useAction(
+    async backend =>
+      cacheContact(
+        (
+          await backend.call('sendCode', {
+            kind: contact.kind,
+            value: contact.value,
+          })
+        ).contact,
+      ),
+    {invalidates: ['contacts']},
   );
   return {
     ...resend,
@@ -77,11 +81,14 @@ export function useResendCode(contact: Contact) {
 
 export function useRemoveContact({id: contactId}: Contact) {
   const exitScreen = useExitScreen();
-  return useAction(async backend => {
-    await backend
-      .call('removeContact', {contactId})
-      .catch(ignoreErrorCode('contactNotFound'));
-    exitScreen();
-    evictContact(contactId);
-  });
+  return useAction(
+    async backend => {
+      await backend
+        .call('removeContact', {contactId})
+        .catch(ignoreErrorCode('contactNotFound'));
+      exitScreen();
+      evictContact(contactId);
+    },
+    {invalidates: ['contacts']},
+  );
 }

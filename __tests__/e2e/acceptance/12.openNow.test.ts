@@ -1,0 +1,37 @@
+import {
+  callAsOperator,
+  createOffice,
+  getDayFromToday,
+} from '../support/backend';
+import {expect, test} from '../support/fixtures';
+
+const ALWAYS_OPEN = [1, 2, 3, 4, 5, 6, 7].map(weekday => ({
+  weekday,
+  open: '00:00',
+  close: '24:00',
+}));
+
+test('check 12: Open now excludes an office closed by a temporary change', async ({
+  app,
+}) => {
+  const openOffice = await createOffice({weeklyHours: ALWAYS_OPEN});
+  const closedOffice = await createOffice({
+    weeklyHours: ALWAYS_OPEN,
+    name: `${openOffice.name} 2`,
+  });
+  await callAsOperator('importPlaces', {
+    places: [
+      {id: closedOffice.id, temporaryChanges: [{date: getDayFromToday(0)}]},
+    ],
+  });
+  await app.page.goto('/');
+  await app.tapButton('Continue without account');
+  await app.searchPlaces(openOffice.name);
+  await app.expectText(closedOffice.name);
+
+  await app.page.getByRole('checkbox', {name: 'Open now'}).click();
+
+  await expect(app.getText(closedOffice.name)).toBeHidden();
+  await app.expectText(openOffice.name);
+  await expect(app.page.getByTestId(/^place-/)).toHaveCount(1);
+});
