@@ -67,7 +67,9 @@ for (const {width, height, colorScheme, fontScale} of DISPLAYS) {
       await app.searchPlaces('Atlantis');
       await checkScreen(app, 'places-empty', 'No places found');
       await app.searchPlaces('box');
+      await app.expectText('Box Banská Bystrica Radvaň');
       await app.tapButton('Show map');
+      await app.page.locator('.country').waitFor();
       await checkScreen(app, 'map', 'Places');
     });
 
@@ -140,7 +142,7 @@ for (const {width, height, colorScheme, fontScale} of DISPLAYS) {
       await checkScreen(app, 'form', 'L');
       await checkScreen(app, 'form-recipient', /^Whoever holds/);
       await checkScreen(app, 'form-end', 'Save draft');
-      await app.tapButton(/Show details$/);
+      await app.tapButton(/less than at the counter$/);
       await checkScreen(app, 'price', 'Base price');
       await app.tapButton('Close');
       await app.tapButton('Submit');

@@ -39,7 +39,7 @@ test.describe('with a saved sender and one earlier shipment', () => {
     await app.getInput('Declared value in € (optional)').fill('150');
     await app.getInput('Cash on delivery in € (optional)').fill('19,99');
 
-    await app.tapButton('Price €7.00. Show details');
+    await app.tapButton('€7.00 €0.80 less than at the counter');
 
     await expect(app.page.getByRole('dialog')).toContainText(
       [
@@ -87,7 +87,7 @@ test.describe('with a saved sender and one earlier shipment', () => {
     await app.getInput(WEIGHT).focus();
     for (const label of [
       'Name',
-      'Street (if any)',
+      'Street',
       'Number',
       'Postcode',
       'Town',

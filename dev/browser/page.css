@@ -26,6 +26,8 @@ html {
   transform: translate(0);
 }
 
+/* Inputs draw their own focus border, as on a phone. */
+#phone input:not(.date-picker),
 #phone [role='dialog'] {
   outline: none;
 }

@@ -27,7 +27,7 @@ function createHandlerSet<Result>() {
 
 /** Polls `devGetOutbox` and passes each unseen message to `presenter`. */
 export function createLocalPushChannel(
-  {storage, generateUuid}: Pick<Services, 'storage' | 'newUuid'>,
+  {storage, generateUuid}: Pick<Services, 'storage' | 'generateUuid'>,
   presenter: NotificationPresenter,
 ) {
   const onMessage = createHandlerSet<boolean>();

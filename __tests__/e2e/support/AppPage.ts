@@ -84,7 +84,7 @@ export class AppPage {
 
   async fillAddress(group: string, {name, street, number, postcode, town}) {
     await this.getInput(`${group}: Name`).fill(name);
-    await this.getInput(`${group}: Street (if any)`).fill(street);
+    await this.getInput(`${group}: Street`).fill(street);
     await this.getInput(`${group}: Number`).fill(number);
     await this.getInput(`${group}: Postcode`).fill(postcode);
     await this.getInput(`${group}: Town`).fill(town);

@@ -30,9 +30,13 @@ const findSmallTouchTargets = (page: Page) =>
       MIN_TOUCH_TARGET_PX,
     );
 
+const getHorizontalOverflowPx = (page: Page) =>
+  page.getByRole('main').evaluate(root => root.scrollWidth - root.clientWidth);
+
 /** Checks accessibility and saves a screenshot in the test's output directory. */
 export async function auditScreen(page: Page, screenName: string) {
   expect.soft(await findSeriousViolations(page), screenName).toEqual([]);
   expect.soft(await findSmallTouchTargets(page), screenName).toEqual([]);
+  expect.soft(await getHorizontalOverflowPx(page), screenName).toBe(0);
   await page.screenshot({path: test.info().outputPath(`${screenName}.png`)});
 }

@@ -15,7 +15,7 @@ export function Chip({label, onPress, checked, ...props}: Props) {
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center active:opacity-70"
+      className="min-h-11 max-w-56 justify-center active:opacity-70"
       {...props}>
       <View
         className={`rounded-full px-3 py-1.5 ${checked ? 'bg-brand' : 'bg-brand-soft'}`}>

@@ -3,7 +3,7 @@ import {Text as NativeText, type TextProps} from 'react-native';
 
 const VARIANTS = {
   display: 'font-inter-bold text-3xl',
-  title: 'font-inter-semibold text-xl',
+  title: 'font-inter-semibold text-[20px] leading-[26px]',
   heading: 'font-inter-semibold text-lg',
   body: 'font-inter text-base',
   strong: 'font-inter-semibold text-base',

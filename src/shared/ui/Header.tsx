@@ -31,7 +31,8 @@ export function Header({title, exit = 'back', actions}: HeaderProps) {
           variant="title"
           tone="on-header"
           numberOfLines={2}
-          className={`flex-1 ${exit === 'back' ? 'px-1' : 'px-2.5'}`}>
+          maxFontSizeMultiplier={1.3}
+          className={`min-w-0 flex-1 ${exit === 'back' ? 'px-1' : 'px-2.5'}`}>
           {title}
         </Text>
         {actions}

@@ -40,6 +40,7 @@ export function Screen({children, ...frameProps}: Props) {
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 p-4">
         {children}

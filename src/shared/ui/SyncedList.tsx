@@ -44,6 +44,7 @@ export function SyncedList<Item extends {id: string}>({
   return (
     <FlatList
       {...listProps}
+      tabIndex={0}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}

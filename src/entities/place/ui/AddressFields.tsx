@@ -34,7 +34,8 @@ export function AddressFields({path, group, nextField, onNameEdited}: Props) {
       <View className="flex-row flex-wrap gap-3">
         <Field
           {...getFieldProps('street', 'number')}
-          label="Street (if any)"
+          label="Street"
+          placeholder="If any"
           autoComplete="address-line1"
           autoCapitalize="words"
           className="grow basis-28"

@@ -18,7 +18,7 @@ export function PlaceSearchBar({
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-32 flex-row">
+        <View className="grow-[99] basis-32 flex-row">
           <Input
             aria-label="Search by address or town"
             placeholder="Address or town"
@@ -34,7 +34,7 @@ export function PlaceSearchBar({
             label="Near me"
             loading={nearMe.loading}
             onPress={searchNearMe}
-            className="px-3"
+            className="grow px-3"
           />
         )}
       </View>

@@ -6,6 +6,7 @@ import {shipmentStore} from '@/entities/shipment/model/store';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {useServices} from '@/shared/services/context';
 import {Notice} from '@/shared/ui/Notice';
+import {ValueRow} from '@/shared/ui/ValueRow';
 import {useChange} from '../model/useChange';
 import {ChangeScreen} from './ChangeScreen';
 
@@ -34,6 +35,7 @@ export function ChangeDateScreen({route: {params}}: ScreenProps<'ChangeDate'>) {
           maxDate={dates.at(-1) ?? newDate}
           onChange={setNewDate}
         />
+        {allowed && <ValueRow label="New date" value={formatDay(newDate)} />}
         {!allowed && dates.length > 0 && (
           <Notice
             tone="warning"

@@ -12,6 +12,10 @@ const PRODUCTS = PRODUCT_TYPES.map(value => ({
   label: PRODUCT_APPEARANCE[value].label,
 }));
 
+// The zero-width space lets large text wrap between numbers, not inside one.
+const formatDimensions = (dimensionsCm: number[]) =>
+  `${dimensionsCm.join('×\u200B')} cm`;
+
 export function ItemCard() {
   const {field: product} = useController<SendFormValues, 'productType'>({
     name: 'productType',
@@ -42,7 +46,7 @@ export function ItemCard() {
         options={SIZE_CLASSES.map(value => ({
           value,
           label: value,
-          detail: sizes && `${sizes[value].dimensionsCm.join('×')} cm`,
+          detail: sizes && formatDimensions(sizes[value].dimensionsCm),
         }))}
         value={size.value}
         onChange={size.onChange}

@@ -9,12 +9,11 @@ import {PriceSheet} from './PriceSheet';
 
 export function PriceTag({quote}: {quote: Quote}) {
   const [open, setOpen] = useState(false);
-  const price = formatEur(quote.priceEur);
   return (
     <>
       <Pressable
         role="button"
-        aria-label={`Price ${price}. Show details`}
+        accessibilityHint="Shows how the price is made up"
         onPress={() => setOpen(true)}
         className="min-h-11 active:opacity-60">
         <View className="flex-row items-center gap-1">
@@ -23,17 +22,14 @@ export function PriceTag({quote}: {quote: Quote}) {
             variant="display"
             allowFontScaling={false}
             className="text-[28px] leading-[34px]">
-            {price}
+            {formatEur(quote.priceEur)}
           </Text>
           <Icon as={ChevronUp} tone="foreground" />
         </View>
         {quote.discountEur > 0 && (
-          <Text
-            variant="tiny"
-            tone="success"
-            numberOfLines={
-              2
-            }>{`${formatEur(quote.discountEur)} less than at the counter`}</Text>
+          <Text variant="tiny" tone="success" numberOfLines={2}>
+            {formatEur(quote.discountEur)} less than at the counter
+          </Text>
         )}
       </Pressable>
       {open && <PriceSheet quote={quote} onClose={() => setOpen(false)} />}

@@ -22,11 +22,9 @@ export function SenderCard({
         className="min-h-11 flex-row items-center gap-3 active:opacity-60">
         <View className="flex-1">
           <Text variant="heading">Sender</Text>
-          <Text
-            tone="muted"
-            numberOfLines={
-              1
-            }>{`${sender.name}, ${formatAddress(sender)}`}</Text>
+          <Text tone="muted" numberOfLines={1}>
+            {sender.name}, {formatAddress(sender)}
+          </Text>
         </View>
         <Icon as={Pencil} />
       </Pressable>

@@ -43,6 +43,8 @@ export function ShipmentsScreen() {
         </>
       }>
       <TopTabs.Navigator
+        // The default also dismisses the keyboard of a screen pushed on top.
+        keyboardDismissMode="none"
         screenOptions={{
           lazy: true,
           tabBarStyle: {backgroundColor: colors.header},
