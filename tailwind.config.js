@@ -13,6 +13,17 @@ const SPACING_STEPS = [
 
 module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
+  // Ordinary words in the source that Tailwind would mistake for web-only classes.
+  blocklist: [
+    'block',
+    'blur',
+    'filter',
+    'fixed',
+    'inline',
+    'outline',
+    'static',
+    'tabular-nums',
+  ],
   presets: [require('nativewind/preset')],
   theme: {
     colors: {

@@ -8,6 +8,7 @@ await build({
   entryPoints: [entry],
   outfile,
   bundle: true,
+  sourcemap: true,
   platform: 'node',
   target: 'node20',
   external: ['firebase-admin', 'firebase-functions'],

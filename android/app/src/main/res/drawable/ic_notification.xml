@@ -1,0 +1,9 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="96"
+    android:viewportHeight="96">
+    <path android:fillColor="#FFFFFF" android:pathData="M50 46C44 36 44 24 48 13c8 6 14 16 15 27z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M6 66l26-6C22 50 17 36 18 20c16 3 29 11 39 23 2-9 7-14 14-14 6 0 10 4 11 9l-1 6c0 20-13 31-31 31-4 0-8-1-11-2L20 83z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M81.6 36.5L92 42l-11 2.5z" />
+</vector>
