@@ -44,6 +44,8 @@ module.exports = {
     {
       displayName: 'ui',
       preset: '@react-native/jest-preset',
+      fakeTimers: {enableGlobally: true},
+      clearMocks: true,
       resolver: 'react-native-reanimated/jest/resolver.js',
       testMatch: ['<rootDir>/__tests__/ui/**/*.test.ts?(x)'],
       transform: {'\\.(m?js|jsx|tsx?)$': 'babel-jest'},

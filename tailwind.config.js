@@ -23,6 +23,7 @@ module.exports = {
     'outline',
     'static',
     'tabular-nums',
+    'transform',
   ],
   presets: [require('nativewind/preset')],
   theme: {
