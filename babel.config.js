@@ -1,5 +1,9 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [
+    // With the runtime's version, Babel imports its helpers instead of inlining them per module.
+    ['module:@react-native/babel-preset', {enableBabelRuntime: '7.25.0'}],
+    'nativewind/babel',
+  ],
   plugins: [
     ['module-resolver', {alias: {'@': './src', '@domain': './domain'}}],
   ],

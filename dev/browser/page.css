@@ -16,19 +16,17 @@ html {
   background: var(--divider);
 }
 
-/* The transform keeps dialogs inside the phone's column on a wide screen. */
 #phone {
   display: flex;
   height: 100dvh;
   max-width: 480px;
   margin: auto;
   overflow: hidden;
-  transform: translate(0);
 }
 
 /* Inputs draw their own focus border, as on a phone. */
 #phone input:not(.date-picker),
-#phone [role='dialog'] {
+[role='dialog'] [tabindex='-1'] {
   outline: none;
 }
 

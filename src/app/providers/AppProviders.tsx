@@ -1,4 +1,3 @@
-import {OverlayProvider} from '@gluestack-ui/core/overlay/creator';
 import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
@@ -22,9 +21,7 @@ export function AppProviders({
         <StatusBar barStyle="light-content" />
         <SessionProvider>
           <ErrorBoundary FallbackComponent={CrashScreen}>
-            <NavigationProvider>
-              <OverlayProvider>{children}</OverlayProvider>
-            </NavigationProvider>
+            <NavigationProvider>{children}</NavigationProvider>
           </ErrorBoundary>
         </SessionProvider>
       </SafeAreaProvider>
