@@ -25,3 +25,9 @@ export const EMULATOR_ENV = {
 };
 
 export const WEB_URL = `http://${HOST}:${PORTS.web}`;
+
+export const clearFirestore = (projectId: string) =>
+  fetch(
+    `http://${HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    {method: 'DELETE'},
+  );

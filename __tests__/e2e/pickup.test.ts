@@ -1,10 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {
-  callAsOperator,
-  createUser,
-  OFFICE,
-  recordParcel,
-} from './support/backend';
+import {createUser} from '../../dev/client/testUser';
+import {callAsOperator, OFFICE, recordParcel} from './support/backend';
 import {decodeScreenshot} from './support/barcodes';
 import {expect, test} from './support/fixtures';
 

@@ -4,7 +4,11 @@ import type {DevCalls} from '../functions/devCalls';
 
 export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
 
-async function postCallable(name: string, data: unknown, token?: string) {
+export async function postCallable(
+  name: string,
+  data: unknown,
+  token?: string,
+) {
   const response = await fetch(`${FUNCTIONS_URL}/${name}`, {
     method: 'POST',
     headers: {

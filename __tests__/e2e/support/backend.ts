@@ -1,7 +1,7 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {s10Number} from '@domain/shipment/trackingNumber';
 import {addDays, dayOf} from '@domain/time/calendar';
-import {createAccount, signIn} from '../../../dev/client/accounts';
+import {signIn} from '../../../dev/client/accounts';
 import {createCaller} from '../../../dev/client/call';
 import {createScanEvent} from '../../../dev/client/scans';
 import {LOGINS} from '../../../dev/sample/logins';
@@ -12,18 +12,6 @@ export const OFFICE = buildPlace();
 
 export const getDayFromToday = (dayCount: number) =>
   addDays(dayOf(new Date()), dayCount);
-
-export async function createUser() {
-  const account = await createAccount({
-    email: `${randomUUID().slice(0, 13)}@example.sk`,
-    password: randomUUID(),
-  });
-  return {
-    ...account,
-    phone: `+421905${randomInt(100_000, 1_000_000)}`,
-    call: createCaller(account.token),
-  };
-}
 
 export async function callAsOperator(name, input): Promise<any> {
   const {token} = await signIn(LOGINS.operator);

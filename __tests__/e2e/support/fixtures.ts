@@ -1,9 +1,9 @@
 import {test as base, expect} from '@playwright/test';
+import {createUser} from '../../../dev/client/testUser';
 import {verifyPhone} from '../../../dev/client/verifyContact';
 import {writeUserDocument} from '../../../dev/client/userDocuments';
 import {SENDER_ADDRESS} from '../../support/sending';
 import {AppPage} from './AppPage';
-import {createUser} from './backend';
 import {CounterPage} from './CounterPage';
 
 /* eslint-disable no-empty-pattern -- Playwright requires a destructured first parameter. */

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
-import {createAccount} from '../../../dev/client/accounts';
-import {EMULATOR_ENV, PROJECT_ID} from '../../../dev/emulators';
+import {createUser} from '../../../dev/client/testUser';
+import {clearFirestore, EMULATOR_ENV, PROJECT_ID} from '../../../dev/emulators';
 import {connectFirebase} from '../../../functions/src/core/firebase';
 import {createFunctions} from '../../../functions/src/createFunctions';
 
@@ -51,12 +51,7 @@ export function setUpBackend(serviceOverrides = {}) {
     }
   });
 
-  afterEach(() =>
-    fetch(
-      `http://${EMULATOR_ENV.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-      {method: 'DELETE'},
-    ),
-  );
+  afterEach(() => clearFirestore(projectId));
 
   afterAll(async () => {
     await db.terminate();
@@ -69,10 +64,7 @@ export function setUpBackend(serviceOverrides = {}) {
     functions,
     createCaller,
     async createUser(role?: 'operator') {
-      const account = await createAccount(
-        {email: `${randomUUID()}@example.sk`, password: randomUUID()},
-        role,
-      );
+      const account = await createUser(role);
       return {...account, call: createCaller(account.token)};
     },
     /** Returns every document in the database, keyed by path. */
