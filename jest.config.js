@@ -32,7 +32,6 @@ const TRANSPILED = [
   'jsbarcode',
   'react-error-boundary',
   'p-timeout',
-  'geolib',
 ];
 
 module.exports = {

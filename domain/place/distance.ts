@@ -1,13 +1,13 @@
-import {getDistance} from 'geolib';
+import haversineDistance from 'haversine-distance';
 import type {Position} from './types';
 
 const NEARBY_METERS = 300;
 
-export const metersBetween = (from: Position, to: Position) =>
-  getDistance([from.lon, from.lat], [to.lon, to.lat]);
+export const getDistanceMeters = (from: Position, to: Position) =>
+  Math.round(haversineDistance(from, to));
 
 export const isNearby = (from: Position, to: Position) =>
-  metersBetween(from, to) <= NEARBY_METERS;
+  getDistanceMeters(from, to) <= NEARBY_METERS;
 
 export const positionIn = ({lat, lon}: Partial<Position>) =>
   lat === undefined || lon === undefined ? undefined : {lat, lon};

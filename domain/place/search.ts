@@ -1,6 +1,6 @@
 import {compareText} from '../compare';
 import {foldText} from '../input/text';
-import {metersBetween, positionIn} from './distance';
+import {getDistanceMeters, positionIn} from './distance';
 import {isOpenAt} from './hours';
 import type {Place, PlaceQuery} from './types';
 
@@ -67,7 +67,7 @@ function scorerFor(query: string) {
       : 0;
 }
 
-/** The best matches first and, among equals, the nearest. */
+/** Returns up to `request.limit` places, ordered by match score, then by distance. */
 export function searchPlaces(
   index: PlaceIndex,
   request: PlaceQuery,
@@ -80,25 +80,34 @@ export function searchPlaces(
     hasCallingSystem,
     limit = DEFAULT_LIMIT,
   } = request;
-  const from = positionIn(request);
-  const scoreOf = scorerFor(query);
+  const origin = positionIn(request);
+  const getScore = scorerFor(query);
   const isOpen = isOpenAt(now);
 
-  return index
-    .map(entry => ({place: entry.place, score: scoreOf(entry)}))
+  const candidates = index
     .filter(
-      ({place, score}) =>
-        score > 0 &&
+      ({place}) =>
         (types.length === 0 || types.includes(place.type)) &&
-        (!hasCallingSystem || place.hasCallingSystem) &&
-        (!openNow || isOpen(place)),
+        (!hasCallingSystem || place.hasCallingSystem),
     )
+    .map(entry => ({place: entry.place, score: query ? getScore(entry) : 1}))
+    .filter(({score}) => score > 0)
     .map(({place, score}) => ({
       place,
       score,
-      meters: from && metersBetween(from, place),
+      meters: origin ? getDistanceMeters(origin, place) : 0,
     }))
-    .sort((a, b) => b.score - a.score || (a.meters ?? 0) - (b.meters ?? 0))
-    .slice(0, limit)
-    .map(({place, meters}) => ({...place, distanceMeters: meters}));
+    .sort((a, b) => b.score - a.score || a.meters - b.meters);
+
+  // Opening hours are the slowest filter, so it runs only until `limit` is reached.
+  const places: Place[] = [];
+  for (const {place, meters} of candidates) {
+    if (places.length === limit) {
+      break;
+    }
+    if (!openNow || isOpen(place)) {
+      places.push({...place, distanceMeters: origin && meters});
+    }
+  }
+  return places;
 }

@@ -27,10 +27,14 @@ test('check 12: Open now excludes an office closed by a temporary change', async
   await app.page.goto('/');
   await app.tapButton('Continue without account');
   await app.searchPlaces(openOffice.name);
-  await app.expectText(closedOffice.name);
+  await expect(app.page.getByTestId(/^place-/)).toHaveCount(2);
 
+  const filteredResponse = app.page.waitForResponse(/getPlaces/);
   await app.page.getByRole('checkbox', {name: 'Open now'}).click();
 
+  expect((await (await filteredResponse).json()).result.places).toMatchObject([
+    {id: openOffice.id},
+  ]);
   await expect(app.getText(closedOffice.name)).toBeHidden();
   await app.expectText(openOffice.name);
   await expect(app.page.getByTestId(/^place-/)).toHaveCount(1);

@@ -1,4 +1,4 @@
-import {metersBetween, positionIn} from '@domain/place/distance';
+import {getDistanceMeters, positionIn} from '@domain/place/distance';
 import {placeQuerySchema, placeRefSchema} from '@domain/place/schemas';
 import {searchPlaces} from '@domain/place/search';
 import {endpoint} from '../core/endpoint';
@@ -27,7 +27,7 @@ export const getPlace = endpoint(
       place: {
         ...place,
         ...(place.hasCallingSystem && queue.data()),
-        distanceMeters: from && metersBetween(from, place),
+        distanceMeters: from && getDistanceMeters(from, place),
       },
     };
   },

@@ -9,7 +9,7 @@ import {useNearMe} from './useNearMe';
 
 const DEBOUNCE_MS = 250;
 
-/** Searches on the backend, or in the cached places when the request fails. */
+/** Searches on the backend, and in the cached places until it has responded. */
 export function usePlaceSearch(filters: PlaceQuery) {
   const now = useNow();
   const nearMe = useNearMe();
@@ -23,15 +23,15 @@ export function usePlaceSearch(filters: PlaceQuery) {
   });
 
   const cachedPlaces = usePlaceStore(store => store.places);
-  const fromCache =
+  // The cache is partial, so it could show the wrong nearest place while loading.
+  const shouldSearchCache =
     !sync.data &&
-    sync.error &&
-    sync.error.kind !== 'refused' &&
-    cachedPlaces.length > 0;
-  const index = useMemo(
-    () => (fromCache ? indexPlaces(cachedPlaces) : undefined),
-    [fromCache, cachedPlaces],
+    (sync.error ? sync.error.kind !== 'refused' : !nearMe.position);
+  const cacheIndex = useMemo(
+    () => indexPlaces(shouldSearchCache ? cachedPlaces : []),
+    [shouldSearchCache, cachedPlaces],
   );
+  const cachedMatches = searchPlaces(cacheIndex, request, now);
 
   return {
     text,
@@ -40,7 +40,9 @@ export function usePlaceSearch(filters: PlaceQuery) {
     now,
     sync,
     syncedAt: cachedPlaces[0]?.syncedAt,
-    places: index ? searchPlaces(index, request, now) : sync.data?.places,
+    places:
+      sync.data?.places ??
+      (cachedMatches.length > 0 ? cachedMatches : undefined),
   };
 }
 

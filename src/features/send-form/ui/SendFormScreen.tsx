@@ -1,5 +1,5 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
@@ -63,6 +63,9 @@ function SendForm({
 }) {
   const persistedForm = usePersistedForm(source);
 
+  // The cards below the fold mount after the first frame.
+  const firstFrameRendered = useDeferredValue(true, false);
+
   function discardForm() {
     persistedForm.deleteSavedForm();
     onDiscarded();
@@ -94,7 +97,7 @@ function SendForm({
         />
         <ItemCard />
         <RecipientCard />
-        <ExtrasAndSender />
+        {firstFrameRendered && <ExtrasAndSender />}
         <SaveDraftButton persistedForm={persistedForm} />
       </Screen>
     </FormProvider>
