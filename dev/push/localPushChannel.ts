@@ -5,7 +5,7 @@ import {callDev} from '../client/call';
 const POLL_INTERVAL_MS = 2000;
 const STATE_KEY = 'dev.push';
 
-export interface NotificationPresenter {
+interface NotificationPresenter {
   requestPermission(): void;
   showNotification(message: PushMessage): void;
 }

@@ -2,18 +2,17 @@ import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
 
+export const compileCss = (platform: string) =>
+  execFileSync('tailwindcss', ['--input=global.css', '--no-autoprefixer'], {
+    env: {...process.env, NATIVEWIND_OS: platform},
+    stdio: 'pipe',
+    encoding: 'utf8',
+  });
+
 /** Compiles the classes in use as Metro does, and fails on any unsupported one. */
 export function checkNativeStyles() {
   for (const platform of ['android', 'ios']) {
-    const css = execFileSync(
-      'tailwindcss',
-      ['--input=global.css', '--no-autoprefixer'],
-      {
-        env: {...process.env, NATIVEWIND_OS: platform},
-        stdio: 'pipe',
-      },
-    );
-    const {rules = {}} = cssToReactNativeRuntime(css, {
+    const {rules = {}} = cssToReactNativeRuntime(compileCss(platform), {
       inlineRem: 16,
       ignorePropertyWarningRegex: ['^--tw-'],
     });

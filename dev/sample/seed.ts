@@ -19,7 +19,7 @@ const ensureAccount = (login: Login, role?: 'operator') =>
   signIn(login).catch(() => createAccount(login, role));
 
 /** Seeds the operator, tariff, places and queues. Existing data is preserved. */
-export async function seedOperatorData() {
+async function seedOperatorData() {
   const callAsOperator = createCaller(
     (await ensureAccount(LOGINS.operator, 'operator')).token,
   );

@@ -6,7 +6,6 @@ import {SENDER_ADDRESS} from '../../support/sending';
 import {AppPage} from './AppPage';
 import {CounterPage} from './CounterPage';
 
-/* eslint-disable no-empty-pattern -- Playwright requires a destructured first parameter. */
 export const test = base.extend<any>({
   /** Fails the test on any console warning or error, except failed requests. */
   async app({page}, provide) {

@@ -35,6 +35,8 @@ export function MainTabs() {
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: useColors().muted,
+          // The bar has a fixed height, which scaled labels would overflow.
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: {fontSize: 12, lineHeight: 16},
           tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},

@@ -4,7 +4,7 @@ import {createCachedStore} from '@/shared/cache/cachedStore';
 
 const MAX_CACHED_PLACES = 200;
 
-export interface CachedPlace extends Place {
+interface CachedPlace extends Place {
   syncedAt: Instant;
 }
 
