@@ -1,4 +1,5 @@
-import {indexPlaces, searchPlaces} from '@domain/place/search';
+import {searchPlaces} from '@domain/place/search';
+import {indexPlaces} from '@domain/place/textMatching';
 import {SAMPLE_PLACES} from '../../dev/sample/places';
 
 const INDEX = indexPlaces(SAMPLE_PLACES);
@@ -49,4 +50,21 @@ test.each([
   expect(searchNames({query: 'zilina', ...filter}).sort()).toEqual(
     expectedNames,
   );
+});
+
+describe('an address without an office', () => {
+  test.each(['Bottova 12, Žilina', 'pošta Žilina', '010 07'])(
+    '%j finds the places of that town',
+    query => {
+      expect(searchNames({query}).sort()).toEqual([
+        'Box Žilina Station',
+        'Žilina 1',
+        'Žilina 8',
+      ]);
+    },
+  );
+
+  test('the place with the same postcode ranks first', () => {
+    expect(searchNames({query: 'Ružová 5, 010 08 Žilina'})[0]).toBe('Žilina 8');
+  });
 });

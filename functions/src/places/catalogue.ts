@@ -1,5 +1,5 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {indexPlaces, type PlaceIndex} from '@domain/place/search';
+import {indexPlaces, type PlaceIndex} from '@domain/place/textMatching';
 import {readAll} from '../core/collection';
 import {catalogueRef, places} from './store';
 

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useDebounce} from 'use-debounce';
-import {indexPlaces, searchPlaces} from '@domain/place/search';
+import {searchPlaces} from '@domain/place/search';
+import {indexPlaces} from '@domain/place/textMatching';
 import type {PlaceQuery} from '@domain/place/types';
 import {useSync} from '@/shared/api/useSync';
 import {useNow} from '@/shared/lib/useNow';
