@@ -53,7 +53,7 @@ test.each([
 });
 
 describe('an address without an office', () => {
-  test.each(['Bottova 12, Žilina', 'pošta Žilina', '010 07'])(
+  test.each(['Bottova 12, Žilina', 'pošta Žilina'])(
     '%j finds the places of that town',
     query => {
       expect(searchNames({query}).sort()).toEqual([
@@ -63,6 +63,10 @@ describe('an address without an office', () => {
       ]);
     },
   );
+
+  test('an unknown postcode finds the nearest postcode area first', () => {
+    expect(searchNames({query: '013 99'})[0]).toBe('Čičmany');
+  });
 
   test('the place with the same postcode ranks first', () => {
     expect(searchNames({query: 'Ružová 5, 010 08 Žilina'})[0]).toBe('Žilina 8');

@@ -4,7 +4,6 @@ import type {Place} from './types';
 
 const HOUSE_NUMBER = /^\d{1,4}[a-z]?$/;
 const POSTCODE = /^\d{5}$/;
-const POSTCODE_AREA_DIGITS = 3;
 
 /** Each text field is a token string, as returned by `joinTokens`. */
 interface IndexEntry {
@@ -69,11 +68,21 @@ function matchAllTokens(index: PlaceIndex, tokens: string[]) {
     }));
 }
 
+/** Postcodes that share their leading digits are in the same area. */
+function scorePostcode(placePostcode: string, queryPostcode: string) {
+  if (placePostcode === queryPostcode) {
+    return 100;
+  }
+  if (placePostcode.startsWith(queryPostcode.slice(0, 3))) {
+    return 2;
+  }
+  return placePostcode.startsWith(queryPostcode.slice(0, 2)) ? 1 : 0;
+}
+
 /** Matches the places in the town or postcode area that the tokens name. */
 function matchLocality(index: PlaceIndex, tokens: string[]) {
   const wholeQuery = joinTokens(tokens);
   const postcode = tokens.find(token => POSTCODE.test(token));
-  const area = postcode?.slice(0, POSTCODE_AREA_DIGITS);
 
   return index
     .map(({place, town}) => ({
@@ -81,8 +90,7 @@ function matchLocality(index: PlaceIndex, tokens: string[]) {
       score:
         // By length, so that `Nová Baňa` ranks above the village `Baňa`.
         (wholeQuery.includes(town) ? town.length : 0) +
-        (place.address.postcode === postcode ? 100 : 0) +
-        (area && place.address.postcode.startsWith(area) ? 1 : 0),
+        (postcode ? scorePostcode(place.address.postcode, postcode) : 0),
     }))
     .filter(({score}) => score > 0);
 }
