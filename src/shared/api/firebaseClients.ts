@@ -8,8 +8,9 @@ export function createFirebaseClients(
   options: FirebaseOptions,
   persistence: Persistence,
 ) {
-  // At the warn level Firestore logs failed requests, including profile data.
-  setLogLevel('error');
+  // Firestore logs each failed request with its profile data. The caller gets
+  // the error anyway.
+  setLogLevel('silent');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, {persistence}),
