@@ -1,6 +1,6 @@
 const {plugins} = require('./babel.config');
 
-const inNode = name => ({
+const createNodeProject = name => ({
   displayName: name,
   testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
   transform: {
@@ -37,9 +37,9 @@ const TRANSPILED = [
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    inNode('domain'),
-    inNode('functions'),
-    inNode('rules'),
+    createNodeProject('domain'),
+    createNodeProject('functions'),
+    createNodeProject('rules'),
     {
       displayName: 'ui',
       preset: '@react-native/jest-preset',

@@ -36,10 +36,9 @@ export function CounterCode({name, hint, code, enlarged}: Props) {
 
   return (
     <View className="gap-1">
-      <Text
-        variant="small"
-        tone="muted"
-        className="text-center">{`${name} · ${hint}`}</Text>
+      <Text variant="small" tone="muted" className="text-center">
+        {name} · {hint}
+      </Text>
       <View
         accessible
         role="img"

@@ -34,10 +34,10 @@ function CreateBar({
     <>
       <ErrorNotice error={create.error} />
       <WrappingRow>
-        <Text
-          variant="small"
-          tone="muted">{`${selectedItems.length} of at most ${MAX_ORDER_LIST_ITEMS}`}</Text>
-        <Text variant="strong">{`Total ${formatEur(totalOf(selectedItems))}`}</Text>
+        <Text variant="small" tone="muted">
+          {selectedItems.length} of at most {MAX_ORDER_LIST_ITEMS}
+        </Text>
+        <Text variant="strong">Total {formatEur(totalOf(selectedItems))}</Text>
       </WrappingRow>
       <Button
         label={
