@@ -6,7 +6,7 @@ const children = new Set<ChildProcess>();
 let exiting = false;
 
 function spawnChild(command: string, args: string[], options: SpawnOptions) {
-  // Detached, so Ctrl-C reaches a child once, from `exit`. A second SIGINT
+  // Detached, so Ctrl-C reaches a child once, from here. A second SIGINT
   // would make the Firebase CLI skip its data export.
   const child = spawn(command, args, {...options, detached: true});
   children.add(child);
@@ -14,17 +14,21 @@ function spawnChild(command: string, args: string[], options: SpawnOptions) {
   return child;
 }
 
-async function exit(exitCode: number) {
-  if (exiting) {
-    return;
-  }
-  exiting = true;
+export async function stopChildProcesses() {
   await Promise.allSettled(
     [...children].map(child => {
       child.kill('SIGINT');
       return once(child, 'close');
     }),
   );
+}
+
+async function exitScript(exitCode: number) {
+  if (exiting) {
+    return;
+  }
+  exiting = true;
+  await stopChildProcesses();
   process.exit(exitCode);
 }
 
@@ -62,9 +66,9 @@ export function startServer(
   child.stdout?.pipe(log, {end: false});
   child.stderr?.pipe(log, {end: false});
   child.once('close', () => {
-    if (!exiting) {
+    if (!child.killed) {
       console.error(`${command} exited unexpectedly. See ${logFile}.`);
-      exit(1);
+      exitScript(1);
     }
   });
   return new Promise<void>(resolve => {
@@ -79,15 +83,15 @@ export function startServer(
 /** Runs `main` and stops its child processes on completion, error or signal. */
 export async function runScript(main: () => Promise<unknown>) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => exit(130));
+    process.on(signal, () => exitScript(130));
   }
   try {
     await main();
-    await exit(0);
+    await exitScript(0);
   } catch (error) {
     if (!exiting) {
       console.error(error instanceof Error ? error.message : error);
     }
-    await exit(1);
+    await exitScript(1);
   }
 }
