@@ -3,6 +3,7 @@ import {formatCount} from '@domain/format';
 import {HOUR_MS} from '@domain/time/durations';
 import {collection, type Writer} from './collection';
 import {digest} from './digest';
+import {readDocument} from './readDocument';
 import {overLimit} from './refusal';
 import type {Context, UserContext} from './services';
 
@@ -25,7 +26,7 @@ export async function readQuota(
   limits: Limit[],
 ) {
   const ref = quotas(db).doc(digest(key));
-  const quota = await ref.get();
+  const quota = await readDocument(ref);
   const uses = quota.data()?.uses ?? [];
   const usesWithin = (windowMs: number) =>
     uses.filter(time => time > now.getTime() - windowMs);

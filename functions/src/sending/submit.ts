@@ -17,6 +17,7 @@ import {digest} from '../core/digest';
 import {endpoint} from '../core/endpoint';
 import {readShipmentQuota} from '../core/quota';
 import {randomDigits} from '../core/randomCode';
+import {readDocument} from '../core/readDocument';
 import {conflict, notPossible} from '../core/refusal';
 import type {UserContext} from '../core/services';
 import {linkToOwners} from '../shipments/settle';
@@ -35,7 +36,7 @@ async function openSubmission(
   id: string,
   content: SubmissionContent,
 ) {
-  const doc = await submissions(db).doc(id).get();
+  const doc = await readDocument(submissions(db).doc(id));
   const earlier = doc.exists
     ? submissionAsOf(requireOwn(doc.data(), uid), dayOf(now))
     : undefined;

@@ -7,13 +7,14 @@ import type {Tariff} from '@domain/sending/types';
 import {collection} from '../core/collection';
 import {digest} from '../core/digest';
 import {endpoint} from '../core/endpoint';
+import {readDocument} from '../core/readDocument';
 import {invalid, notPossible} from '../core/refusal';
 
 const currentTariff = (db: Firestore) =>
   collection<Tariff>('tariffs')(db).doc('current');
 
 export async function requireTariff(db: Firestore) {
-  const tariff = (await currentTariff(db).get()).data();
+  const tariff = (await readDocument(currentTariff(db))).data();
   if (!tariff) {
     throw notPossible('noTariff', 'Prices are not available at the moment.');
   }
