@@ -29,7 +29,9 @@ test('check 12: Open now excludes an office closed by a temporary change', async
   await app.searchPlaces(openOffice.name);
   await expect(app.page.getByTestId(/^place-/)).toHaveCount(2);
 
-  const filteredResponse = app.page.waitForResponse(/getPlaces/);
+  const filteredResponse = app.page.waitForResponse(response =>
+    response.request().postData()?.includes('"openNow":true'),
+  );
   await app.page.getByRole('checkbox', {name: 'Open now'}).click();
 
   expect((await (await filteredResponse).json()).result.places).toMatchObject([
