@@ -25,13 +25,19 @@ function getBoundingRegion(places: Place[]): Region {
 
 export function PlaceMap({places, onSelect}: PlaceMapProps) {
   const mapRef = useRef<MapView>(null);
-  const region = useMemo(() => getBoundingRegion(places), [places]);
+  const {latitude, latitudeDelta, longitude, longitudeDelta} =
+    getBoundingRegion(places);
+  // Memoized by value: cached results are a new `places` array on every render.
+  const region = useMemo(
+    () => ({latitude, latitudeDelta, longitude, longitudeDelta}),
+    [latitude, latitudeDelta, longitude, longitudeDelta],
+  );
   useEffect(() => mapRef.current?.animateToRegion(region), [region]);
 
   return (
     <MapView
       ref={mapRef}
-      style={styles.mapRef}
+      style={styles.map}
       initialRegion={region}
       toolbarEnabled={false}
       moveOnMarkerPress={false}>
@@ -48,4 +54,4 @@ export function PlaceMap({places, onSelect}: PlaceMapProps) {
   );
 }
 
-const styles = StyleSheet.create({mapRef: {flex: 1}});
+const styles = StyleSheet.create({map: {flex: 1}});
